@@ -1,0 +1,8 @@
+/** Returns the entries whose key satisfies `predicate`, or `map` itself when all of them do. */
+export function filterMapKeys<Key, Value>(
+  map: ReadonlyMap<Key, Value>,
+  predicate: (key: Key) => boolean,
+): ReadonlyMap<Key, Value> {
+  const entries = Array.from(map).filter(([key]) => predicate(key));
+  return entries.length === map.size ? map : new Map(entries);
+}
