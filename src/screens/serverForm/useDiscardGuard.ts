@@ -1,0 +1,39 @@
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useRootNavigation } from '../shared/useRootNavigation';
+
+/** Holds back any navigation away from an edited form until the user confirms it. */
+export function useDiscardGuard(isEdited: boolean) {
+  const navigation = useRootNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const canLeaveRef = useRef(false);
+
+  usePreventRemove(isEdited, ({ data }) => {
+    if (canLeaveRef.current) {
+      navigation.dispatch(data.action);
+    } else {
+      Keyboard.dismiss();
+      setBlockedAction(data.action);
+    }
+  });
+
+  function allowLeaving() {
+    canLeaveRef.current = true;
+  }
+
+  function discardEdits() {
+    if (blockedAction !== null) {
+      navigation.dispatch(blockedAction);
+    }
+  }
+
+  return {
+    allowLeaving,
+    dialogProps: {
+      isVisible: blockedAction !== null,
+      onDismiss: () => setBlockedAction(null),
+      onDiscard: discardEdits,
+    },
+  };
+}

@@ -1,0 +1,92 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { AppText } from '../../components/AppText';
+import { Touchable } from '../../components/Touchable';
+import { TrashIcon } from '../../design/icons';
+import { colors, MAX_FIXED_FONT_SCALE, radii, sizes, spacing } from '../../design/tokens';
+import { useAppStore } from '../../hooks/useAppState';
+import { useOverlay } from '../../hooks/useOverlay';
+import { updateSettings } from '../../stores/settings';
+import { RemoveServerDialog } from '../shared/RemoveServerDialog';
+import { useRootNavigation } from '../shared/useRootNavigation';
+import { ServerCard } from './ServerCard';
+
+const ACTION_WIDTH = 96;
+
+/** A press opens the server, and a swipe reveals Remove. */
+export function ServerListItem({ serverId }: { serverId: string }) {
+  const { t } = useTranslation();
+  const store = useAppStore();
+  const navigation = useRootNavigation();
+  const removeDialog = useOverlay();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiped, setIsSwiped] = useState(false);
+
+  function openServer() {
+    // The end of a swipe also arrives as a press.
+    if (!isSwiped) {
+      updateSettings(store, { currentServerId: serverId });
+      navigation.navigate('ServerDetail');
+    }
+  }
+
+  function requestRemoval() {
+    swipeableRef.current?.close();
+    removeDialog.show();
+  }
+
+  const removeAction = (
+    <View style={styles.actions}>
+      {isSwiped && (
+        <Touchable aria-label={t('common.remove')} onPress={requestRemoval} style={styles.remove}>
+          <TrashIcon size={sizes.icon} color={colors.onAccent} />
+          <AppText
+            variant="label"
+            color="onAccent"
+            align="center"
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          >
+            {t('common.remove')}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+
+  return (
+    <>
+      <Swipeable
+        ref={swipeableRef}
+        overshootRight={false}
+        containerStyle={styles.swipeable}
+        renderRightActions={() => removeAction}
+        onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+        onSwipeableClose={() => setIsSwiped(false)}
+      >
+        <Touchable
+          accessibilityActions={[{ name: 'remove', label: t('common.remove') }]}
+          onAccessibilityAction={requestRemoval}
+          onPress={openServer}
+        >
+          <ServerCard serverId={serverId} />
+        </Touchable>
+      </Swipeable>
+      <RemoveServerDialog serverId={serverId} {...removeDialog.props} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  swipeable: { overflow: 'visible' },
+  actions: { width: ACTION_WIDTH, paddingLeft: spacing.sm },
+  remove: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    borderRadius: radii.card,
+    backgroundColor: colors.danger,
+  },
+});

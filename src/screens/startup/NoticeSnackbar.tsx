@@ -1,0 +1,34 @@
+import { Platform, StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { AppText } from '../../components/AppText';
+import { useFloatingButtonInset } from '../../components/layout';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import { durationsMs, radii, shadows, spacing } from '../../design/tokens';
+import { useAppState, useAppStore } from '../../hooks/useAppState';
+import { hideNotice } from '../../stores/notice';
+
+export function NoticeSnackbar() {
+  const store = useAppStore();
+  const notice = useAppState(state => state.notice);
+  const bottom = useFloatingButtonInset();
+  // Android announces the snackbar by itself, as a live region.
+  useAnnouncement(notice.isVisible && Platform.OS === 'ios' ? notice.text : null);
+  return (
+    <Snackbar
+      key={notice.id}
+      visible={notice.isVisible}
+      duration={durationsMs.notice}
+      onDismiss={() => hideNotice(store)}
+      elevation={0}
+      wrapperStyle={[styles.wrapper, { bottom }]}
+      style={styles.snackbar}
+    >
+      <AppText variant="bodyMedium">{notice.text}</AppText>
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: { paddingBottom: 0, paddingHorizontal: spacing.xl },
+  snackbar: { margin: 0, borderRadius: radii.row, boxShadow: shadows.floating },
+});

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen, ScreenFooter } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { TextButton } from '../../components/TextButton';
+import { usePendingTask } from '../../components/usePendingTask';
+import { LockIcon, RefreshCwIcon } from '../../design/icons';
+import { useOverlay } from '../../hooks/useOverlay';
+
+interface Props {
+  onRetry: () => Promise<void>;
+  onReset: () => Promise<void>;
+}
+
+export function StorageUnavailableScreen({ onRetry, onReset }: Props) {
+  const { t } = useTranslation();
+  const { isPending, runTask } = usePendingTask();
+  const resetDialog = useOverlay();
+
+  function resetStorage() {
+    resetDialog.hide();
+    runTask(onReset);
+  }
+
+  return (
+    <Screen>
+      <ScreenScrollView bottomInset={0}>
+        <EmptyState
+          icon={LockIcon}
+          color="warning"
+          title={t('storageError.title')}
+          body={t('storageError.body')}
+        />
+      </ScreenScrollView>
+      <ScreenFooter>
+        <Button
+          icon={RefreshCwIcon}
+          label={t('common.retry')}
+          isPending={isPending}
+          onPress={() => runTask(onRetry)}
+        />
+        <TextButton color="danger" label={t('storageError.reset')} onPress={resetDialog.show} />
+      </ScreenFooter>
+      <ConfirmDialog
+        {...resetDialog.props}
+        title={t('storageError.resetTitle')}
+        body={t('storageError.resetBody')}
+        confirmLabel={t('storageError.resetConfirm')}
+        onConfirm={resetStorage}
+      />
+    </Screen>
+  );
+}
