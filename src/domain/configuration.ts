@@ -43,7 +43,7 @@ function removeFormatting(input: string): string {
     .replace(INVISIBLE_CHARACTER_PATTERN, '')
     .replace(QUOTE_PATTERN, '"')
     .replace(/\\(["/])/g, '$1')
-    .replace(/\r\n?/g, '\n')
+    .replace(/\s+/g, whitespace => (/[\r\n]/.test(whitespace) ? '\n' : ' '))
     .trim();
 }
 
@@ -55,7 +55,7 @@ function joinWrappedLines(text: string): string {
   const wrapWidth = /^certSha256:[0-9a-f]{1,63}$/im.exec(text)?.[0].length;
   return text
     .replace(/\{[^{}]*\}/g, json => json.replace(/\s/g, ''))
-    .replace(/^(\S+)\n(?!apiUrl|certSha256)/gm, (match, line: string) =>
+    .replace(/^(\S+)\n(?!apiUrl|certSha256)(?=[\w:/.[\]-]+$)/gm, (match, line: string) =>
       line.length === wrapWidth ? line : match,
     );
 }
