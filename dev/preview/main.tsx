@@ -1,4 +1,5 @@
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../../src/App';
 import { createFakeEnvironment, createLiveEnvironment, IS_LIVE } from './environment';
 import './preview.css';
@@ -7,6 +8,8 @@ import { Workbench } from './Workbench';
 
 const MIN_WORKBENCH_WIDTH = 760;
 
+// Hides inactive tabs, which is the default on a phone.
+enableScreens();
 applyScenarioParameter();
 const root = createRoot(document.getElementById('root') ?? document.body);
 

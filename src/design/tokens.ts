@@ -117,7 +117,7 @@ export const textStyles = {
   metricLarge: { fontFamily: fonts.monoMedium, fontSize: 32, lineHeight: 40, letterSpacing: -1 },
   metric: { fontFamily: fonts.monoMedium, fontSize: 26, lineHeight: 34, letterSpacing: -1 },
   metricSmall: { fontFamily: fonts.monoMedium, fontSize: 22, lineHeight: 28, letterSpacing: -0.8 },
-  code: { fontFamily: fonts.mono, fontSize: 13, lineHeight: 20 },
+  code: { fontFamily: fonts.mono, fontSize: 13, lineHeight: 20, fontVariant: ['no-contextual'] },
 } satisfies Record<string, TextStyle>;
 
 /** Limits the system's text scale inside a shape that cannot grow, such as a ring or a tab. */

@@ -9,7 +9,7 @@ interface BulkRequest {
   keyIds: readonly string[];
   /** Stops the loop after the write that is in flight. */
   signal: AbortSignal;
-  onProgress(processedCount: number): void;
+  onProgress: (processedCount: number) => void;
 }
 
 export interface BulkOutcome {

@@ -5,7 +5,7 @@ import { createManagementApi, type ManagementApi } from '../services/managementA
 import type { PinnedRequest } from '../services/platform';
 
 export type ReadName = 'info' | 'keys' | 'usage' | 'activity';
-export type TaskName = 'refresh' | 'recovery' | 'activity' | 'keyHistory';
+export type TaskName = 'check' | 'refresh' | 'recovery' | 'activity' | 'keyHistory';
 
 /**
  * The request bookkeeping of one server, which no screen renders. It is replaced together with the

@@ -99,15 +99,21 @@ export async function refreshServer(store: AppStore, serverId: string): Promise<
   }
 }
 
-/** Checks every server that was not reached within `maxAgeMs`, with inexpensive requests only. */
+async function checkServer(store: AppStore, serverId: string, maxAgeMs: number): Promise<void> {
+  const startedAtMsByTask = store.connectionByServerId.get(serverId)?.startedAtMsByTask;
+  const isCheckRecent = isRecent(startedAtMsByTask?.get('check') ?? null, maxAgeMs, Date.now());
+  if (isCheckRecent && getEntry(store, serverId)?.status === 'ok') {
+    return;
+  }
+  startedAtMsByTask?.set('check', Date.now());
+  await Promise.all([refreshServerInfo(store, serverId), refreshKeys(store, serverId)]);
+}
+
+/**
+ * Checks all servers in parallel, with inexpensive requests only. It skips a reachable server that
+ * was checked within `maxAgeMs`.
+ */
 export async function checkServers(store: AppStore, maxAgeMs: number): Promise<void> {
-  const outdatedEntries = Array.from(store.getState().entryByServerId.values()).filter(
-    entry => entry.status !== 'ok' || !isRecent(entry.keysFetchedAtMs, maxAgeMs, Date.now()),
-  );
-  await Promise.all(
-    outdatedEntries.flatMap(({ server }) => [
-      refreshServerInfo(store, server.id),
-      refreshKeys(store, server.id),
-    ]),
-  );
+  const serverIds = Array.from(store.getState().entryByServerId.keys());
+  await Promise.all(serverIds.map(serverId => checkServer(store, serverId, maxAgeMs)));
 }

@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 0,
     paddingVertical: spacing.md,
   },
-  column: { flexGrow: 1, minWidth: '26%', alignItems: 'center' },
+  column: { flexGrow: 1, minWidth: '31%', alignItems: 'center' },
   value: { minHeight: textStyles.metricSmall.lineHeight, justifyContent: 'center' },
   divider: { width: sizes.border, marginVertical: spacing.xxs, backgroundColor: colors.border },
 });

@@ -1,0 +1,5 @@
+export * from './actions';
+export * from './queries';
+export * from './renderApp';
+export * from './servers';
+export * from './units';
