@@ -11,7 +11,6 @@ import { DEFAULT_SETTINGS, resolveLanguage } from './domain/settings';
 import { LocaleProvider } from './hooks/useFormatter';
 import { RootNavigator } from './navigation/RootNavigator';
 import { CrashScreen } from './screens/startup/CrashScreen';
-import { NoticeSnackbar } from './screens/startup/NoticeSnackbar';
 import { StoreLoader } from './screens/startup/StoreLoader';
 import type { Platform } from './services/platform';
 
@@ -33,7 +32,6 @@ export function App({ platform }: { platform: Platform }) {
               >
                 <StoreLoader platform={platform}>
                   <RootNavigator />
-                  <NoticeSnackbar />
                 </StoreLoader>
               </RenderErrorBoundary>
             </LocaleProvider>

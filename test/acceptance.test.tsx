@@ -141,7 +141,7 @@ it('8. Statistics window', async () => {
 
   await selectOption('30 d');
 
-  expect(getMetricCard('Data transferred')).toHaveTextContent(/120 GB/);
+  expect(getMetricCard('Data transferred')).toHaveTextContent(/120GB/);
   expect(screen.getByText(/average over 5 d/)).toBeOnTheScreen();
   // Today is 15 January.
   const dayWithin30Days = /s(Today|Yesterday|(1[6-9]|[23]\d) Dec|(\d|1[0-3]) Jan), \d\d:\d\d/;

@@ -4,6 +4,7 @@ import { ChevronRightIcon, type IconComponent } from '../design/icons';
 import { colors, sizes, spacing } from '../design/tokens';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
+import { useIsCompact } from './layout';
 import { Touchable } from './Touchable';
 
 export interface ActionRowProps extends AccessibilityProps {
@@ -28,11 +29,12 @@ export function ActionRow({
   isDisabled,
   ...touchableProps
 }: ActionRowProps) {
+  const isCompact = useIsCompact();
   const color = isDestructive ? 'danger' : undefined;
   const label = [title, value, subtitle].filter(part => part !== undefined).join(', ');
   return (
     <Touchable aria-label={label} disabled={isDisabled} style={styles.row} {...touchableProps}>
-      {icon && <IconTile icon={icon} color={color} />}
+      {icon && !isCompact && <IconTile icon={icon} color={color} />}
       <View style={styles.texts}>
         <AppText variant="bodyMedium" color={color}>
           {title}

@@ -1,6 +1,6 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { XIcon } from '../design/icons';
 import { spacing } from '../design/tokens';
 import { AppText } from './AppText';
@@ -82,13 +82,9 @@ export function BottomSheet({ isVisible, onDismiss, title, subtitle, children }:
           label={title}
           header={header}
         >
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
-          >
+          <View style={[styles.content, { paddingBottom: bottomInset }]}>
             <SetFormStateContext value={setFormState}>{children}</SetFormStateContext>
-          </ScrollView>
+          </View>
         </SheetPanel>
       </Overlay>
       <DiscardDialog
@@ -109,5 +105,5 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   titles: { flex: 1 },
-  content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingTop: spacing.xs },
+  content: { flexShrink: 1, gap: spacing.md, paddingHorizontal: spacing.xl },
 });

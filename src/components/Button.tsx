@@ -10,6 +10,8 @@ interface Props {
   onPress: () => void;
   variant?: 'primary' | 'secondary' | 'danger';
   icon?: IconComponent;
+  /** Shows the icon alone. Screen readers still get the label. */
+  isLabelHidden?: boolean;
   isPending?: boolean;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -20,6 +22,7 @@ export function Button({
   onPress,
   variant = 'primary',
   icon: Icon,
+  isLabelHidden = false,
   isPending = false,
   isDisabled = false,
   style,
@@ -38,9 +41,11 @@ export function Button({
     >
       {isPending && <Spinner color={color} />}
       {!isPending && Icon && <Icon size={sizes.icon} color={colors[color]} />}
-      <AppText variant="bodyStrong" color={color} align="center" style={styles.label}>
-        {label}
-      </AppText>
+      {!isLabelHidden && (
+        <AppText variant="bodyStrong" color={color} align="center" style={styles.label}>
+          {label}
+        </AppText>
+      )}
     </Touchable>
   );
 }

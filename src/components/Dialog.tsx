@@ -17,7 +17,7 @@ interface Props extends OverlayProps {
 export function Dialog({ isVisible, onDismiss, icon, color, title, children }: Props) {
   return (
     <Overlay isVisible={isVisible} onDismiss={onDismiss}>
-      <SafeAreaView style={styles.container}>
+      <SafeAreaView pointerEvents="box-none" style={styles.container}>
         <View role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             <IconTile icon={icon} color={color} size="avatar" />
@@ -38,7 +38,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     padding: spacing.xxl,
-    pointerEvents: 'box-none',
   },
   dialog: {
     flexShrink: 1,

@@ -5,7 +5,7 @@ import { AppText } from './AppText';
 import { Rings } from './Rings';
 
 /** The diameter of the illustration as a share of the window height. */
-const HEIGHT_RATIOS = { small: 0.17, large: 0.27 };
+const HEIGHT_RATIOS = { small: 0.15, large: 0.27 };
 const ICON_RATIO = 0.22;
 
 interface Props {

@@ -1,25 +1,35 @@
-import type { ColorName } from '../design/tokens';
-import type { Quantity } from '../i18n/numberFormatter';
+import { StyleSheet, View } from 'react-native';
+import { spacing, type ColorName } from '../design/tokens';
 import { AppText } from './AppText';
 
-interface Props extends Partial<Quantity> {
+interface Props {
   amount: string;
+  unit?: string;
   variant?: 'metricSmall' | 'metric' | 'metricLarge';
   color?: ColorName;
-  align?: 'center';
   maxFontSizeMultiplier?: number;
 }
 
-/** A large figure with a small unit on the same baseline. */
-export function Metric({ amount, unit, variant = 'metric', ...textProps }: Props) {
+/** A large figure with a small unit, on the same baseline where both fit. */
+export function Metric({ amount, unit, variant = 'metric', color, maxFontSizeMultiplier }: Props) {
   return (
-    <AppText variant={variant} {...textProps}>
-      {amount}
+    <View style={styles.row}>
+      <AppText variant={variant} color={color} maxFontSizeMultiplier={maxFontSizeMultiplier}>
+        {amount}
+      </AppText>
       {unit !== undefined && (
-        <AppText variant="caption" color="textTertiary">
-          {` ${unit}`}
+        <AppText
+          variant="caption"
+          color="textTertiary"
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+        >
+          {unit}
         </AppText>
       )}
-    </AppText>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
+});

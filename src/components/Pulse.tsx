@@ -10,7 +10,7 @@ export function Pulse({ style, ...props }: ViewProps) {
 
 const styles = css.create({
   pulse: {
-    animationName: css.keyframes({ '50%': { opacity: opacities.disabled } }),
+    animationName: css.keyframes({ '50%': { opacity: opacities.pulse } }),
     animationDuration: durationsMs.pulse,
     animationIterationCount: 'infinite',
     animationTimingFunction: 'ease-in-out',

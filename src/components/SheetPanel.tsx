@@ -50,6 +50,7 @@ export function SheetPanel({ isVisible, onDismiss, label, header, children }: Pr
 
   return (
     <KeyboardAvoidingView
+      pointerEvents="box-none"
       behavior="padding"
       keyboardVerticalOffset={spacing.lg - bottomInset}
       style={[styles.container, { paddingTop: topInset }]}
@@ -72,7 +73,6 @@ const styles = StyleSheet.create({
     flex: 1,
     justifyContent: 'flex-end',
     alignItems: 'center',
-    pointerEvents: 'box-none',
   },
   panel: {
     flexShrink: 1,

@@ -29,7 +29,8 @@ export const opacities = {
   fill: 0.12,
   halo: 0.22,
   border: 0.35,
-  disabled: 0.45,
+  disabled: 0.5,
+  pulse: 0.6,
   pressed: 0.75,
 } as const;
 
@@ -102,7 +103,7 @@ export const textStyles = {
   control: { fontFamily: fonts.medium, fontSize: 14, lineHeight: 18 },
   label: { fontFamily: fonts.semiBold, fontSize: 14, lineHeight: 20 },
   captionMedium: { fontFamily: fonts.medium, fontSize: 13, lineHeight: 18 },
-  caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18, letterSpacing: 0 },
+  caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
   figure: { fontFamily: fonts.medium, fontSize: 13, lineHeight: 18, fontVariant: ['tabular-nums'] },
   badge: { fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 16 },
   footnote: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },

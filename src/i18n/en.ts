@@ -73,7 +73,7 @@ export const en = {
     },
     metricsTimeout: {
       title: 'The server is busy',
-      body: 'It took over a minute to count its traffic. Try again later.',
+      body: 'Counting the traffic took over a minute. Try again later.',
     },
     pinMismatch: {
       title: 'Certificate changed',
@@ -90,8 +90,8 @@ export const en = {
     },
     refused: { title: 'Request refused', body: 'The server gave no reason.' },
     serverError: {
-      title: 'The server reported an error',
-      body: 'It answered with error {{status}}. Try again in a moment.',
+      title: 'Request failed',
+      body: 'The server answered with error {{status}}. Try again in a moment.',
     },
     invalidResponse: {
       title: 'Unexpected answer',
@@ -252,7 +252,7 @@ export const en = {
     ownLimit: 'This key’s own limit',
     defaultLimit: 'Server default',
     setLimit: 'Set limit',
-    limitAfterResume: 'Applies when you resume the key',
+    limitAfterResume: 'Applies once resumed',
     removeLimit: 'Remove limit',
     removeLimitToDefault: 'The server default of {{size}} will apply',
     removeLimitToNone: 'The key will have no limit',
@@ -322,7 +322,7 @@ export const en = {
     doneWithSkipped: '{{result}}, {{skipped}} skipped',
     progress: '{{processed}} of {{total}}',
     stop: 'Stop',
-    partial: '{{done}} done, {{skipped}} skipped, {{unfinished}} not finished',
+    partial: '{{done}} done, {{skipped}} skipped, {{unfinished}}\u00a0not\u00a0finished',
     partialBody: 'The unfinished keys are still selected.',
     deleteTitle_one: 'Delete {{amount}} key?',
     deleteTitle_other: 'Delete {{amount}} keys?',

@@ -88,8 +88,8 @@ export const uz: Dictionary<'one' | 'other'> = {
     },
     refused: { title: 'Soʻrov rad etildi', body: 'Server sababini koʻrsatmadi.' },
     serverError: {
-      title: 'Serverda xatolik',
-      body: 'U {{status}} xatosini qaytardi. Birozdan keyin urinib koʻring.',
+      title: 'Soʻrov bajarilmadi',
+      body: 'Server {{status}} xatosini qaytardi. Birozdan keyin urinib koʻring.',
     },
     invalidResponse: {
       title: 'Kutilmagan javob',
@@ -328,7 +328,7 @@ export const uz: Dictionary<'one' | 'other'> = {
     doneWithSkipped: '{{result}}, {{skipped}} tasi oʻtkazib yuborildi',
     progress: '{{processed}} / {{total}}',
     stop: 'Toʻxtatish',
-    partial: 'Bajarildi: {{done}}, oʻtkazildi: {{skipped}}, qoldi: {{unfinished}}',
+    partial: 'Bajarildi: {{done}}, oʻtkazildi:\u00a0{{skipped}}, qoldi:\u00a0{{unfinished}}',
     partialBody: 'Qolgan kalitlar tanlanganicha turibdi.',
     deleteTitle_one: '{{amount}} ta kalit oʻchirilsinmi?',
     deleteTitle_other: '{{amount}} ta kalit oʻchirilsinmi?',

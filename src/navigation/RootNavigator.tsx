@@ -6,6 +6,7 @@ import { KeyDetailScreen } from '../screens/keyDetail/KeyDetailScreen';
 import { AddServerScreen } from '../screens/serverForm/AddServerScreen';
 import { ReplaceConfigurationScreen } from '../screens/serverForm/ReplaceConfigurationScreen';
 import { ServerListScreen } from '../screens/serverList/ServerListScreen';
+import { NoticeSnackbar } from '../screens/shared/NoticeSnackbar';
 import type { RootRoutes } from './routes';
 import { ServerTabNavigator } from './ServerTabNavigator';
 
@@ -14,7 +15,15 @@ const Stack = createNativeStackNavigator<RootRoutes>();
 export function RootNavigator() {
   return (
     <NavigationContainer theme={navigationTheme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => (
+          <>
+            {children}
+            <NoticeSnackbar />
+          </>
+        )}
+      >
         <Stack.Screen name="ServerList" component={ServerListScreen} />
         <Stack.Screen name="AddServer" component={AddServerScreen} />
         <Stack.Screen name="ReplaceConfiguration" component={ReplaceConfigurationScreen} />

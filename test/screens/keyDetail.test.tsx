@@ -109,7 +109,7 @@ describe('deleting', () => {
     await pressButton('Delete key');
     await pressButton('Delete');
 
-    expect(getAlert('The server reported an error')).toBeOnTheScreen();
+    expect(getAlert('Request failed')).toBeOnTheScreen();
   });
 
   it('closes with a notice when the key was deleted elsewhere', async () => {

@@ -11,6 +11,7 @@ import { IconButton } from '../../components/IconButton';
 import { useIsCompact } from '../../components/layout';
 import { QrCode } from '../../components/QrCode';
 import { SectionLabel } from '../../components/Section';
+import { SheetScrollView } from '../../components/SheetScrollView';
 import { Touchable } from '../../components/Touchable';
 import { CopyIcon, EyeIcon, EyeOffIcon, LockIcon, QrCodeIcon, ShareIcon } from '../../design/icons';
 import { colors, sizes, spacing } from '../../design/tokens';
@@ -73,8 +74,10 @@ export function AccessUrlCard({ accessKey }: { accessKey: AccessKey }) {
         title={formatKeyName(accessKey)}
         subtitle={t('keyDetail.qrCodeHint')}
       >
-        <QrCode text={accessUrl} label={t('keyDetail.qrCode')} />
-        <Footnote icon={LockIcon} text={t('keyDetail.qrCodeWarning')} />
+        <SheetScrollView>
+          <QrCode text={accessUrl} label={t('keyDetail.qrCode')} />
+          <Footnote icon={LockIcon} text={t('keyDetail.qrCodeWarning')} />
+        </SheetScrollView>
         <ButtonRow>
           <Button variant="secondary" icon={CopyIcon} label={t('common.copy')} onPress={copyUrl} />
           <Button icon={ShareIcon} label={t('common.share')} onPress={shareUrl} />

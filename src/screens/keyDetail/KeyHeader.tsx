@@ -40,7 +40,7 @@ export function KeyHeader({ serverId, summary }: { serverId: string; summary: Ke
         <ActivityLabel {...summary} />
         {name !== '' && (
           <AppText variant="caption" color="textTertiary" numberOfLines={1}>
-            {`· ${idLabel}`}
+            {idLabel}
           </AppText>
         )}
       </View>
@@ -60,5 +60,5 @@ export function KeyHeader({ serverId, summary }: { serverId: string; summary: Ke
 }
 
 const styles = StyleSheet.create({
-  subtitle: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  subtitle: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
 });

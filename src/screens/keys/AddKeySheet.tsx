@@ -4,6 +4,7 @@ import { Banner } from '../../components/Banner';
 import { BottomSheet, useSheetGuard } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import type { OverlayProps } from '../../components/Overlay';
+import { SheetScrollView } from '../../components/SheetScrollView';
 import { CloudOffIcon, RefreshCwIcon } from '../../design/icons';
 import { parseLimitInput, type LimitInput } from '../../domain/limitInput';
 import { parseOptionalName } from '../../domain/names';
@@ -56,22 +57,24 @@ function AddKeyForm({ serverId, onClose }: { serverId: string; onClose: () => vo
 
   return (
     <>
-      <NameField
-        label={t('addKey.name')}
-        placeholder={t('addKey.namePlaceholder')}
-        value={nameText}
-        parsedName={name}
-        autoFocus
-        onChangeText={setNameText}
-        onSubmitEditing={submitDraft}
-      />
-      <NewKeyLimitField
-        serverId={serverId}
-        input={limitInput}
-        error={hasSubmitted && !limit.ok ? limit.error : null}
-        onChange={setLimitInput}
-        onSubmit={submitDraft}
-      />
+      <SheetScrollView>
+        <NameField
+          label={t('addKey.name')}
+          placeholder={t('addKey.namePlaceholder')}
+          value={nameText}
+          parsedName={name}
+          autoFocus
+          onChangeText={setNameText}
+          onSubmitEditing={submitDraft}
+        />
+        <NewKeyLimitField
+          serverId={serverId}
+          input={limitInput}
+          error={hasSubmitted && !limit.ok ? limit.error : null}
+          onChange={setLimitInput}
+          onSubmit={submitDraft}
+        />
+      </SheetScrollView>
       {creation.isUnconfirmed ? (
         <UnconfirmedRetry isPending={creation.isPending} onRetry={submitDraft} />
       ) : (

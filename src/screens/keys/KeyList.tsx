@@ -118,7 +118,9 @@ export function KeyList({ serverId, onAddKey }: { serverId: string; onAddKey: ()
       {selection.isActive ? (
         <SelectionActions serverId={serverId} selection={selection} />
       ) : (
-        <AddKeyButton serverId={serverId} onPress={onAddKey} isFloating />
+        visibleSummaries.length > 0 && (
+          <AddKeyButton serverId={serverId} onPress={onAddKey} isFloating />
+        )
       )}
     </>
   );

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { BottomSheet } from '../../components/BottomSheet';
 import { IconButton } from '../../components/IconButton';
 import { OptionList } from '../../components/OptionList';
+import { SheetScrollView } from '../../components/SheetScrollView';
 import { TextField } from '../../components/TextField';
 import { ArrowDownWideNarrowIcon, SearchIcon, XIcon } from '../../design/icons';
 import { colors, sizes, spacing } from '../../design/tokens';
@@ -66,13 +67,15 @@ export function KeySearchBar({ query, onChangeQuery }: Props) {
         onPress={sortSheet.show}
       />
       <BottomSheet {...sortSheet.props} title={t('keys.sort')}>
-        <OptionList
-          label={t('keys.sort')}
-          options={KEY_SORT_ORDERS}
-          value={sortOrder}
-          getOptionLabel={order => t(`keys.sortOrder.${order}`)}
-          onChange={selectSortOrder}
-        />
+        <SheetScrollView>
+          <OptionList
+            label={t('keys.sort')}
+            options={KEY_SORT_ORDERS}
+            value={sortOrder}
+            getOptionLabel={order => t(`keys.sortOrder.${order}`)}
+            onChange={selectSortOrder}
+          />
+        </SheetScrollView>
       </BottomSheet>
     </View>
   );

@@ -32,7 +32,7 @@ function TotalUsage({ serverId }: { serverId: string }) {
   const totalBytes = useServerState(serverId, entry => entry.usage?.totalBytes);
   const isLoading = useServerState(serverId, entry => entry.isUsageLoading);
   if (totalBytes !== undefined) {
-    return <Metric variant="metricSmall" align="center" {...getByteQuantity(totalBytes)} />;
+    return <Metric variant="metricSmall" {...getByteQuantity(totalBytes)} />;
   }
   if (!isLoading) {
     return <UnknownMetric />;

@@ -66,7 +66,7 @@ export function ServerSwitcher({ isVisible, onDismiss }: OverlayProps) {
 
   return (
     <Overlay isVisible={isVisible} onDismiss={onDismiss}>
-      <SafeAreaView style={styles.container}>
+      <SafeAreaView pointerEvents="box-none" style={styles.container}>
         <View
           role="dialog"
           aria-modal
@@ -107,7 +107,6 @@ const styles = StyleSheet.create({
     paddingLeft: sizes.touchTarget + spacing.md,
     paddingRight: spacing.xl,
     paddingBottom: spacing.xl,
-    pointerEvents: 'box-none',
   },
   menu: {
     flexShrink: 1,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { Chip, ChipGroup } from '../../components/Chip';
+import { SheetScrollView } from '../../components/SheetScrollView';
 import { SwitchRow } from '../../components/SwitchRow';
 import { TriangleAlertIcon } from '../../design/icons';
 import { colors, spacing } from '../../design/tokens';
@@ -67,36 +68,38 @@ export function LimitForm({ serverId, fallbackBytes, getWarning, onSubmit, ...pr
 
   return (
     <>
-      <View style={styles.controls}>
-        <LimitField
-          input={usesFallback ? { ...input, text: '' } : input}
-          error={hasSubmitted && !limit.ok ? limit.error : null}
-          onChange={changeInput}
-          onSubmit={submitLimit}
-        />
-        <ChipGroup label={t('limit.presets')}>
-          {PRESET_GIGABYTES.map(amount => (
-            <Chip
-              key={amount}
-              label={formatLimit(amount * gigabyte)}
-              isSelected={limit.ok && limit.value === amount * gigabyte}
-              onPress={() => changeInput({ text: String(amount), unit: 'gigabyte' })}
-            />
-          ))}
-        </ChipGroup>
-        <Card radius="row" style={styles.toggle}>
-          <SwitchRow
-            title={t(fallbackBytes === null ? 'limit.none' : 'limit.useDefault')}
-            subtitle={
-              fallbackBytes === null
-                ? t('limit.noneHint')
-                : t('limit.useDefaultHint', { size: formatLimit(fallbackBytes) })
-            }
-            isChecked={usesFallback}
-            onPress={() => setUsesFallback(!usesFallback)}
+      <SheetScrollView>
+        <View style={styles.controls}>
+          <LimitField
+            input={usesFallback ? { ...input, text: '' } : input}
+            error={hasSubmitted && !limit.ok ? limit.error : null}
+            onChange={changeInput}
+            onSubmit={submitLimit}
           />
-        </Card>
-      </View>
+          <ChipGroup label={t('limit.presets')}>
+            {PRESET_GIGABYTES.map(amount => (
+              <Chip
+                key={amount}
+                label={formatLimit(amount * gigabyte)}
+                isSelected={limit.ok && limit.value === amount * gigabyte}
+                onPress={() => changeInput({ text: String(amount), unit: 'gigabyte' })}
+              />
+            ))}
+          </ChipGroup>
+          <Card radius="row" style={styles.toggle}>
+            <SwitchRow
+              title={t(fallbackBytes === null ? 'limit.none' : 'limit.useDefault')}
+              subtitle={
+                fallbackBytes === null
+                  ? t('limit.noneHint')
+                  : t('limit.useDefaultHint', { size: formatLimit(fallbackBytes) })
+              }
+              isChecked={usesFallback}
+              onPress={() => setUsesFallback(!usesFallback)}
+            />
+          </Card>
+        </View>
+      </SheetScrollView>
       {warning !== null && <Banner color="warning" icon={TriangleAlertIcon} title={warning} />}
       <SheetSubmit
         serverId={serverId}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SheetScrollView } from '../../components/SheetScrollView';
 import type { NameError } from '../../domain/names';
 import type { Result } from '../../domain/result';
 import { useIsServerAvailable } from '../../hooks/useAppState';
@@ -40,16 +41,18 @@ export function RenameForm({
 
   return (
     <>
-      <NameField
-        label={t('common.name')}
-        value={text}
-        parsedName={parsedName}
-        placeholder={placeholder}
-        autoFocus
-        selectTextOnFocus
-        onChangeText={setText}
-        onSubmitEditing={submitName}
-      />
+      <SheetScrollView>
+        <NameField
+          label={t('common.name')}
+          value={text}
+          parsedName={parsedName}
+          placeholder={placeholder}
+          autoFocus
+          selectTextOnFocus
+          onChangeText={setText}
+          onSubmitEditing={submitName}
+        />
+      </SheetScrollView>
       <SheetSubmit
         serverId={serverId}
         label={t('common.save')}

@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+import { Keyboard } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { useSheetGuard } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
@@ -17,6 +19,12 @@ interface Props {
 export function SheetSubmit({ serverId, label, write, isEdited, onSubmit }: Props) {
   const problem = useConnectionProblem(serverId);
   useSheetGuard(isEdited, write.isPending);
+  useEffect(() => {
+    // On a small phone the reason does not fit above the keyboard.
+    if (write.error !== null) {
+      Keyboard.dismiss();
+    }
+  }, [write.error]);
   return (
     <>
       {problem && !write.isPending ? <Banner {...problem} /> : <ErrorBanner error={write.error} />}

@@ -1,25 +1,31 @@
+import { useIsFocused, useRoute } from '@react-navigation/native';
 import { Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { AppText } from '../../components/AppText';
-import { useFloatingButtonInset } from '../../components/layout';
+import { useFloatingButtonInset, useTabBarInset } from '../../components/layout';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { durationsMs, radii, shadows, spacing } from '../../design/tokens';
 import { useAppState, useAppStore } from '../../hooks/useAppState';
 import { hideNotice } from '../../stores/notice';
 
+/** Shows the current notice on the focused stack screen, clear of the controls at its bottom. */
 export function NoticeSnackbar() {
   const store = useAppStore();
   const notice = useAppState(state => state.notice);
-  const bottom = useFloatingButtonInset();
+  const isVisible = useIsFocused() && notice.isVisible;
+  const tabBarInset = useTabBarInset();
+  const floatingButtonInset = useFloatingButtonInset();
+  const bottom = useRoute().name === 'ServerDetail' ? floatingButtonInset : tabBarInset;
   // Android announces the snackbar by itself, as a live region.
-  useAnnouncement(notice.isVisible && Platform.OS === 'ios' ? notice.text : null);
+  useAnnouncement(isVisible && Platform.OS === 'ios' ? notice.text : null);
   return (
     <Snackbar
       key={notice.id}
-      visible={notice.isVisible}
+      visible={isVisible}
       duration={durationsMs.notice}
       onDismiss={() => hideNotice(store)}
       elevation={0}
+      pointerEvents="none"
       wrapperStyle={[styles.wrapper, { bottom }]}
       style={styles.snackbar}
     >
