@@ -72,7 +72,9 @@ export function pollActivity(store: AppStore, serverId: string): Promise<Result>
       getActivityRule(store, serverId) === 'usageGrowth'
         ? await pollUsageGrowth(store, serverId, connection)
         : await pollRecentTraffic(store, serverId);
-    updateEntry(store, serverId, () => ({ activityError: getInlineError(result) }));
+    updateEntry(store, serverId, () => ({
+      activityError: getInlineError(store, serverId, result),
+    }));
     return mapResult(result, traffic => {
       if (traffic !== null) {
         applyTraffic(store, serverId, traffic);

@@ -5,6 +5,7 @@ import {
   FAULTS,
 } from '../../test/support/servers';
 import { GB } from '../../test/support/units';
+import { updateEntry } from './entries';
 import { deleteKey, pauseKey, renameKey } from './keyActions';
 import { createKey } from './keyCreation';
 import { refreshKeys, refreshServerInfo } from './refresh';
@@ -118,4 +119,12 @@ it('keeps the stored limit when a refresh finishes before the pause is executed'
   await runDuring(() => pauseKey(store, serverId, '0'), refreshKeyList, { requestDelayMs: 1000 });
 
   expect(readEntry().server.limitBytesBeforePause.get('0')).toBe(5 * GB);
+});
+
+it('requests the first key list again when a write discards it', async () => {
+  updateEntry(store, serverId, () => ({ keys: null }));
+
+  await runDuring(refreshKeyList, () => setMetricsEnabled(store, serverId, true));
+
+  expect(getKeyNames()).toEqual(['Phone']);
 });

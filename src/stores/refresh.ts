@@ -7,7 +7,7 @@ import { resolveUsage, type UsageSample } from '../domain/usage';
 import type { AppStore } from './appStore';
 import { getEntry, isServerAvailable, updateEntry, updateServer } from './entries';
 import { retainKeyData, retainPauseRecords } from './keyCleanup';
-import { getInlineError, sendRequest, sendStateRead, shareRead } from './requests';
+import { CANCELLED, getInlineError, sendRequest, sendStateRead, shareRead } from './requests';
 import type { ServerEntry } from './state';
 
 /** A newly listed key that is absent from an older sample has unknown usage, not 0 B. */
@@ -50,8 +50,12 @@ function getKeyListChanges(
 export function refreshKeys(store: AppStore, serverId: string): Promise<Result> {
   return shareRead(store, serverId, 'keys', async connection => {
     const result = await sendStateRead(store, serverId, api => api.listKeys());
+    // A discarded first list would leave nothing to show.
+    if (result === CANCELLED && getEntry(store, serverId)?.keys === null) {
+      return refreshKeys(store, serverId);
+    }
     if (!result.ok) {
-      updateEntry(store, serverId, () => ({ keysError: getInlineError(result) }));
+      updateEntry(store, serverId, () => ({ keysError: getInlineError(store, serverId, result) }));
     }
     return mapResult(result, keys => {
       updateEntry(store, serverId, entry =>
@@ -74,7 +78,7 @@ export function refreshUsage(store: AppStore, serverId: string): Promise<Result>
     connection.usageDurationMs = Date.now() - startedAtMs;
     updateEntry(store, serverId, () => ({
       isUsageLoading: false,
-      usageError: getInlineError(result),
+      usageError: getInlineError(store, serverId, result),
     }));
     return mapResult(result, bytesByKeyId => {
       const sample = { sampledAtMs: startedAtMs, bytesByKeyId };

@@ -7,19 +7,23 @@ import {
 import type { ManagementApi } from '../services/managementApi';
 import type { AppStore } from './appStore';
 import type { ReadName, ServerConnection } from './connection';
-import { updateEntry } from './entries';
+import { isServerAvailable, updateEntry } from './entries';
 import type { ServerEntry } from './state';
 
 type ApiCall<Value> = (api: ManagementApi) => Promise<Result<Value>>;
 
 export const CANCELLED = createFailure({ kind: 'cancelled' });
 
-/** Returns the error to show beside the data. The banner shows connection errors instead. */
-export function getInlineError(result: Result<unknown>): OperationError | null {
-  if (result.ok || isConnectionError(result.error)) {
+/** Returns the error to show beside the data, unless the connection banner already explains it. */
+export function getInlineError(
+  store: AppStore,
+  serverId: string,
+  result: Result<unknown>,
+): OperationError | null {
+  if (result.ok || result.error.kind === 'cancelled') {
     return null;
   }
-  return result.error.kind === 'cancelled' || result.error.kind === 'offline' ? null : result.error;
+  return isServerAvailable(store.getState(), serverId) ? result.error : null;
 }
 
 function getStatusChanges(result: Result<unknown>): Partial<ServerEntry> | null {

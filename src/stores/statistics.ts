@@ -41,9 +41,14 @@ function startLoading<Value>(loadable: Loadable<Value>): Loadable<Value> {
   return { value: loadable.value, isLoading: true, error: null };
 }
 
-function finishLoading<Value>(loadable: Loadable<Value>, result: Result<Value>): Loadable<Value> {
+function finishLoading<Value>(
+  store: AppStore,
+  serverId: string,
+  loadable: Loadable<Value>,
+  result: Result<Value>,
+): Loadable<Value> {
   const value = result.ok ? result.value : loadable.value;
-  return { value, isLoading: false, error: getInlineError(result) };
+  return { value, isLoading: false, error: getInlineError(store, serverId, result) };
 }
 
 /** Loads the cards and locations of a window with one request. New totals discard the chart. */
@@ -61,7 +66,7 @@ export async function loadTotals(
   const result = mapResult(metrics, value => createWindowTotals(value, startedAtMs));
   const { totals, series } = getStatistics(store, request);
   updateStatistics(store, request, {
-    totals: finishLoading(totals, result),
+    totals: finishLoading(store, serverId, totals, result),
     series: result.ok ? { ...UNLOADED, isLoading: series.isLoading } : series,
   });
   return result;
@@ -101,7 +106,9 @@ export async function loadSeries(store: AppStore, request: StatisticsRequest): P
   updateStatistics(store, request, { series: startLoading(getStatistics(store, request).series) });
   const result = await requestSeries(store, request);
   const { series } = getStatistics(store, request);
-  updateStatistics(store, request, { series: finishLoading(series, result) });
+  updateStatistics(store, request, {
+    series: finishLoading(store, request.serverId, series, result),
+  });
 }
 
 /** Loads the parts of an inexpensive window that are missing or older than `maxAgeMs`. */

@@ -53,8 +53,11 @@ describe('without a cache', () => {
     expect(getButton('Router')).not.toHaveTextContent(/\d [GM]?B/);
   });
 
-  it('shows usage that failed to load as unknown', async () => {
-    await renderUncachedServer(server, FAULTS.metricsError);
+  it.each([
+    ['a server error', FAULTS.metricsError],
+    ['a dropped connection', { ...FAULTS.unreachable, pattern: /metrics\/transfer/ }],
+  ])('shows usage as unknown after %s', async (_description, fault) => {
+    await renderUncachedServer(server, fault);
 
     expect(getButton('Router')).toHaveTextContent(/— \/ no limit/);
     expect(getAlert('Couldn’t load usage')).toBeOnTheScreen();
