@@ -21,7 +21,7 @@ import {
 
 const CIPHER = 'chacha20-ietf-poly1305';
 
-export function createKeyJson(state: FakeServerState, key: FakeKey) {
+function createKeyJson(state: FakeServerState, key: FakeKey) {
   const password = `SamplePassword${encodeURIComponent(key.id).padStart(8, '0')}`;
   const host = parseApiUrl(state.apiUrl)?.host;
   return {

@@ -4,7 +4,7 @@ import { createFailure, createSuccess, type Result } from './result';
 import type { ServerConfiguration } from './server';
 import { validateInput } from './validation';
 
-export const MAX_CONFIGURATION_LENGTH = 16 * 1024;
+const MAX_CONFIGURATION_LENGTH = 16 * 1024;
 
 const FIELD_ERRORS = [
   'apiUrlMissing',

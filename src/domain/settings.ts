@@ -1,4 +1,4 @@
-export const LANGUAGES = ['en', 'ru', 'uz'] as const;
+const LANGUAGES = ['en', 'ru', 'uz'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
 export const LANGUAGE_SETTINGS = ['system', ...LANGUAGES] as const;

@@ -22,14 +22,19 @@ function createPreviewPage(page, language) {
     pressRow: text => page.getByRole('button', { name: text }).first().click(),
     waitForText: (key, options?) =>
       page.getByText(t(key, options)).filter({ visible: true }).first().waitFor(),
+    async dragElement(locator, { x = 0, y = 0 }) {
+      await locator.hover();
+      const box = await locator.boundingBox();
+      await page.mouse.down();
+      await page.mouse.move(box.x + box.width / 2 + x, box.y + box.height / 2 + y, { steps: 12 });
+      await page.mouse.up();
+    },
 
-    /** `fault.pattern` is a string, because a RegExp does not cross into the page. */
     addFault: fault =>
-      page.evaluate(({ pattern = '', ...fields }) => {
-        window.kalitPreview.servers.forEach(server =>
-          server.addFault({ ...fields, pattern: new RegExp(pattern) }),
-        );
-      }, fault),
+      page.evaluate(
+        fields => window.kalitPreview.servers.forEach(server => server.addFault(fields)),
+        fault,
+      ),
     setFault: name => page.evaluate(faultName => window.kalitPreview.setFault(faultName), name),
     goOffline: () => page.evaluate(() => window.kalitPreview.platform.setOnline(false)),
     updateFirstServer: changes =>
@@ -50,6 +55,29 @@ function createPreviewPage(page, language) {
     async addServer(configuration) {
       await app.pasteConfiguration(configuration);
       await app.pressButton('addServer.title');
+    },
+    async addKey(name) {
+      await app.pressButton('addKey.action');
+      await app.fillField('addKey.name', name);
+      await app.pressButton('addKey.submit');
+      await app.waitForText('addKey.created');
+    },
+    async renameKey(name) {
+      await app.pressButton('keyDetail.rename');
+      await app.fillField('common.name', name);
+      await page.keyboard.press('Enter');
+      await app.waitForText('keyDetail.renamed');
+    },
+    async setKeyLimit(text) {
+      await app.pressRow(t('limit.title'));
+      await app.fillField('limit.amount', text);
+      await page.keyboard.press('Enter');
+      await app.waitForText('limit.saved');
+    },
+    async deleteKey() {
+      await app.pressButton('keyDetail.delete');
+      await app.pressButton('common.delete');
+      await app.waitForText('keyDetail.deleted');
     },
   };
   return app;

@@ -18,7 +18,7 @@ export async function performAction(action) {
   await advanceTime(TRANSITION_MS);
 }
 
-export function pressControl(role, name) {
+function pressControl(role, name) {
   const control = screen.getByRole(role, { name });
   return performAction(() => fireEvent.press(control));
 }

@@ -52,7 +52,7 @@ export const METRICS_SCENES = {
     waitForChart,
     scrollToLocations,
   ],
-  'statistics-loading': [...OPEN_FRANKFURT, stallRequests('metrics'), openStatisticsTab],
+  'statistics-loading': [...OPEN_FRANKFURT, stallRequests(/metrics/), openStatisticsTab],
   'statistics-failed': [...OPEN_FRANKFURT, setFault('metricsError'), openStatisticsTab],
   'statistics-offline': [...OPEN_FRANKFURT, goOffline, openStatisticsTab],
   'statistics-no-traffic': [...OPEN_EMPTY_SERVER, openStatisticsTab],

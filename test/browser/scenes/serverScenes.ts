@@ -14,13 +14,8 @@ import {
 const OPEN_ADD_SERVER = [openPreview('fresh'), pressButton('addServer.title')];
 const OPEN_SERVER_SETTINGS = [...OPEN_FRANKFURT, selectTab('settingsTabFull')];
 
-export async function swipeAmsterdamRow({ page }) {
-  const { x, y, width } = await page.getByRole('button', { name: 'Amsterdam' }).boundingBox();
-  await page.mouse.move(x + width - 20, y + 8);
-  await page.mouse.down();
-  await page.mouse.move(x + width - 180, y + 8, { steps: 12 });
-  await page.mouse.up();
-}
+const swipeAmsterdamRow = app =>
+  app.dragElement(app.page.getByRole('button', { name: 'Amsterdam' }), { x: -130 });
 
 export const SERVER_SCENES = {
   'first-launch': [openPreview('fresh')],
