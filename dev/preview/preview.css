@@ -42,6 +42,12 @@ body {
   display: flex;
 }
 
+/* On a phone an inactive screen keeps its layout. Without one, a list would mount all of its rows. */
+#root [style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .workbench {
   flex: 1;
   display: flex;

@@ -12,11 +12,9 @@ test('a swipe reveals Remove and does not open the server', async ({ app, page }
 test('a row still opens after a swipe that reveals nothing', async ({ app, page }) => {
   await app.dragElement(page.getByRole('button', { name: 'Amsterdam' }), { x: 130 });
 
-  // A press is ignored until the row has settled.
-  await expect(async () => {
-    await app.pressRow('Amsterdam');
-    await expect(page.getByRole('tablist')).toBeVisible({ timeout: 5000 });
-  }).toPass({ timeout: 30_000 });
+  await app.pressRow('Amsterdam');
+
+  await expect(page.getByRole('tablist')).toBeVisible();
 });
 
 test.describe('a sheet', () => {

@@ -23,10 +23,22 @@ export function ServerListItem({ serverId }: { serverId: string }) {
   const removeDialog = useOverlay();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isSwiped, setIsSwiped] = useState(false);
+  const isTouchDragRef = useRef(false);
+
+  /** Observes the start of every touch without claiming it. */
+  function observeTouchStart() {
+    isTouchDragRef.current = false;
+    return false;
+  }
+
+  function startDrag() {
+    isTouchDragRef.current = true;
+    setIsSwiped(true);
+  }
 
   function openServer() {
-    // The end of a swipe also arrives as a press.
-    if (!isSwiped) {
+    // The end of a drag can also arrive as a press.
+    if (!isTouchDragRef.current) {
       updateSettings(store, { currentServerId: serverId });
       navigation.navigate('ServerDetail');
     }
@@ -56,13 +68,13 @@ export function ServerListItem({ serverId }: { serverId: string }) {
   );
 
   return (
-    <>
+    <View onStartShouldSetResponderCapture={observeTouchStart}>
       <Swipeable
         ref={swipeableRef}
         overshootRight={false}
         containerStyle={styles.swipeable}
         renderRightActions={() => removeAction}
-        onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+        onSwipeableOpenStartDrag={startDrag}
         onSwipeableClose={() => setIsSwiped(false)}
       >
         <Touchable
@@ -74,7 +86,7 @@ export function ServerListItem({ serverId }: { serverId: string }) {
         </Touchable>
       </Swipeable>
       <RemoveServerDialog serverId={serverId} {...removeDialog.props} />
-    </>
+    </View>
   );
 }
 
