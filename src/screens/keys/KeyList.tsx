@@ -35,7 +35,7 @@ export function KeyList({ serverId, onAddKey }: { serverId: string; onAddKey: ()
   const store = useAppStore();
   const bottomInset = useFloatingButtonInset();
   const isAvailable = useIsServerAvailable(serverId);
-  const isUsageLoading = useServerState(serverId, entry => entry.isUsageLoading);
+  const isUsageLoading = useServerState(serverId, entry => entry.isUsageLoading && !entry.usage);
   const openKey = useOpenKey(serverId);
   const selection = useKeySelection(serverId);
 
@@ -58,7 +58,7 @@ export function KeyList({ serverId, onAddKey }: { serverId: string; onAddKey: ()
     return (
       <KeyListItem
         {...item}
-        isUsageLoading={isUsageLoading && item.usedBytes === null}
+        isUsageLoading={isUsageLoading}
         isSelected={selection.keyIds?.has(item.accessKey.id)}
         onPress={selection.isActive ? selection.toggleKey : openKey}
         onLongPress={isAvailable ? selection.toggleKey : undefined}
