@@ -67,6 +67,12 @@ export function Workbench() {
     return () => window.removeEventListener('kalit-preview-ready', readEnvironment);
   }, []);
 
+  /** A browser has no pull to refresh, but returning to the foreground reloads too. */
+  function refreshApp() {
+    environment?.platform.setForeground(false);
+    setTimeout(() => environment?.platform.setForeground(true));
+  }
+
   return (
     <div className="workbench">
       <iframe ref={frameRef} title="Kalit" src="/" />
@@ -91,6 +97,7 @@ export function Workbench() {
           />
           Offline
         </label>
+        <button onClick={refreshApp}>Leave the app and return</button>
         {environment && !IS_LIVE && <FakeServerControls {...environment} />}
       </aside>
     </div>

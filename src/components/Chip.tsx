@@ -8,12 +8,12 @@ interface Props {
   label: string;
   isSelected: boolean;
   onPress: () => void;
-  /** The default contrasts with a sheet. */
-  background?: 'background' | 'surface';
+  /** The surface that the chip lies on. */
+  variant?: 'sheet' | 'screen';
 }
 
 /** One option of a radio group. Its touch target is taller than the pill. */
-export function Chip({ label, isSelected, onPress, background = 'background' }: Props) {
+export function Chip({ label, isSelected, onPress, variant = 'sheet' }: Props) {
   return (
     <Touchable
       role="radio"
@@ -22,12 +22,7 @@ export function Chip({ label, isSelected, onPress, background = 'background' }: 
       onPress={onPress}
       style={styles.target}
     >
-      <View
-        style={[
-          styles.pill,
-          isSelected ? styles.selected : { backgroundColor: colors[background] },
-        ]}
-      >
+      <View style={[styles.pill, styles[variant], isSelected && styles.selected]}>
         <AppText variant="captionMedium" color={isSelected ? 'accent' : 'textSecondary'}>
           {label}
         </AppText>
@@ -56,10 +51,11 @@ const styles = StyleSheet.create({
     minHeight: sizes.chip,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
     borderWidth: sizes.border,
     borderColor: colors.border,
   },
+  sheet: { paddingHorizontal: spacing.sm, backgroundColor: colors.background },
+  screen: { paddingHorizontal: spacing.md, backgroundColor: colors.surface },
   selected: getTintStyle(colors.accent),
 });

@@ -1,6 +1,7 @@
 import {
   createContext,
   use,
+  useDeferredValue,
   useEffect,
   useState,
   type Dispatch,
@@ -32,16 +33,40 @@ export interface OverlayProps {
   onDismiss: () => void;
 }
 
+interface Props extends OverlayProps {
+  children: ReactNode;
+}
+
+function FullScreenModal({ isVisible, onDismiss, children }: Props) {
+  const { t } = useTranslation();
+  // Paper fades a modal in only when its first render is a closed one.
+  const hasMounted = useDeferredValue(true, false);
+  return (
+    <Modal
+      visible={isVisible && hasMounted}
+      onDismiss={onDismiss}
+      overlayAccessibilityLabel={t('common.dismiss')}
+      style={styles.modal}
+      contentContainerStyle={styles.content}
+    >
+      {/* The content fills the screen and covers the modal's own backdrop. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={onDismiss}
+        style={StyleSheet.absoluteFill}
+      />
+      {children}
+    </Modal>
+  );
+}
+
 /**
  * A full-screen layer that the backdrop and the system back action dismiss. `children` are mounted
  * only while it is open, so a form inside starts with new state each time.
  */
-export function Overlay({
-  isVisible,
-  onDismiss,
-  children,
-}: OverlayProps & { children: ReactNode }) {
-  const { t } = useTranslation();
+export function Overlay(props: Props) {
+  const { isVisible } = props;
   const setOverlayCount = use(SetOverlayCountContext);
   const [hasOpened, setHasOpened] = useState(isVisible);
   if (isVisible && !hasOpened) {
@@ -55,28 +80,12 @@ export function Overlay({
     }
   }, [isVisible, setOverlayCount]);
 
-  if (!hasOpened) {
-    return null;
-  }
   return (
-    <Portal>
-      <Modal
-        visible={isVisible}
-        onDismiss={onDismiss}
-        overlayAccessibilityLabel={t('common.dismiss')}
-        style={styles.modal}
-        contentContainerStyle={styles.content}
-      >
-        {/* The content fills the screen and covers the modal's own backdrop. */}
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={onDismiss}
-          style={StyleSheet.absoluteFill}
-        />
-        {children}
-      </Modal>
-    </Portal>
+    hasOpened && (
+      <Portal>
+        <FullScreenModal {...props} />
+      </Portal>
+    )
   );
 }
 

@@ -25,5 +25,5 @@ export function SkeletonBlock({ width = '100%', height = spacing.md }: BlockProp
 
 const styles = StyleSheet.create({
   group: { gap: spacing.sm },
-  block: { borderRadius: radii.field, backgroundColor: colors.track },
+  block: { borderRadius: radii.field, backgroundColor: colors.skeleton },
 });

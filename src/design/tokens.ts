@@ -6,6 +6,7 @@ export const colors = {
   surfaceRaised: '#152338',
   border: 'rgba(255, 255, 255, 0.08)',
   track: 'rgba(255, 255, 255, 0.08)',
+  skeleton: '#1B2C45',
   control: '#2A3C57',
   selection: 'rgba(31, 224, 138, 0.55)',
   backdrop: 'rgba(2, 5, 10, 0.72)',

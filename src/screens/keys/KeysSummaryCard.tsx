@@ -63,7 +63,7 @@ function ActiveCount({ serverId }: { serverId: string }) {
     return <UnknownMetric />;
   }
   return (
-    <AppText variant="captionMedium" color="textSecondary">
+    <AppText variant="footnote" color="textSecondary">
       {t('common.checking')}
     </AppText>
   );
@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 0,
     paddingVertical: spacing.md,
   },
-  column: { flexGrow: 1, minWidth: '31%', alignItems: 'center' },
+  column: { flexGrow: 1, minWidth: '27%', alignItems: 'center' },
   value: { minHeight: textStyles.metricSmall.lineHeight, justifyContent: 'center' },
   divider: { width: sizes.border, marginVertical: spacing.xxs, backgroundColor: colors.border },
 });

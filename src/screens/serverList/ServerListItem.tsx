@@ -98,6 +98,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.card,
     backgroundColor: colors.danger,
   },
