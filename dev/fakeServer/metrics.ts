@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/domain/time';
-import { sumValues } from '../../src/domain/usage';
+import { sumValues } from '../../src/domain/collections';
 import type { FakeKey } from './state';
 import {
   clipSessions,

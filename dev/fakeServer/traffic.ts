@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../src/domain/time';
-import { sumValues } from '../../src/domain/usage';
+import { sumValues } from '../../src/domain/collections';
 
 /** A period in which a client uses a key. `endMs` is null while it continues. */
 export interface TrafficSession {

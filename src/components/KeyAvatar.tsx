@@ -1,7 +1,7 @@
 import { KeyRoundIcon, PauseIcon } from '../design/icons';
 import { applyOpacity, avatarColors, opacities } from '../design/tokens';
 import { isKeyPaused, type AccessKey } from '../domain/accessKey';
-import { sumValues } from '../domain/usage';
+import { sumValues } from '../domain/collections';
 import { AppText } from './AppText';
 import { IconTile, Tile } from './IconTile';
 

@@ -1,7 +1,8 @@
 import type { AccessKey } from './accessKey';
+import { sumValues } from './collections';
 import { isPlainIntegerId, type KeyMetrics } from './metrics';
 import { SECOND_MS } from './time';
-import { sumValues, type UsageSample } from './usage';
+import type { UsageSample } from './usage';
 
 /** Must divide the scrape period: the usage growth rule compares samples one period apart. */
 export const ACTIVITY_POLL_INTERVAL_MS = 15 * SECOND_MS;

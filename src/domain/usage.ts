@@ -1,4 +1,5 @@
 import type { AccessKey } from './accessKey';
+import { sumValues } from './collections';
 
 /** One response of the usage endpoint: rolling 30-day totals, including those of deleted keys. */
 export interface UsageSample {
@@ -13,10 +14,6 @@ export interface Usage {
   totalBytes: number;
   /** A key is absent when its usage is unknown, for example when it is newer than the sample. */
   usedBytesByKeyId: ReadonlyMap<string, number>;
-}
-
-export function sumValues(values: Iterable<number>): number {
-  return Array.from(values).reduce((sum, value) => sum + value, 0);
 }
 
 /** Assigns usage to `keys`, which must have existed when `sample` was taken. */

@@ -6,7 +6,7 @@ import { KeyDetailScreen } from '../screens/keyDetail/KeyDetailScreen';
 import { AddServerScreen } from '../screens/serverForm/AddServerScreen';
 import { ReplaceConfigurationScreen } from '../screens/serverForm/ReplaceConfigurationScreen';
 import { ServerListScreen } from '../screens/serverList/ServerListScreen';
-import { NoticeSnackbar } from '../screens/shared/NoticeSnackbar';
+import { NoticeSnackbar } from '../screens/common/NoticeSnackbar';
 import type { RootRoutes } from './routes';
 import { ServerTabNavigator } from './ServerTabNavigator';
 

@@ -1,5 +1,5 @@
 import type { AccessKey } from '../domain/accessKey';
-import { filterMapKeys } from '../domain/maps';
+import { filterMapKeys } from '../domain/collections';
 import type { AppStore } from './appStore';
 import { getEntry, updateServer } from './entries';
 import type { ServerEntry } from './state';

@@ -1,5 +1,5 @@
 import { v4 as createUuid } from 'uuid';
-import { filterMapKeys } from '../domain/maps';
+import { filterMapKeys } from '../domain/collections';
 import { createFailure, mapResult, type Result } from '../domain/result';
 import type { Server, ServerConfiguration, ServerInfo } from '../domain/server';
 import { createManagementApi } from '../services/managementApi';

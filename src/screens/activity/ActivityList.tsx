@@ -5,7 +5,7 @@ import { useAppStore } from '../../hooks/useAppState';
 import { useCurrentActivity, useKeySummaries } from '../../hooks/useKeySummaries';
 import { useActivityRule } from '../../hooks/useServerMonitoring';
 import { refreshActivity } from '../../stores/activityPolling';
-import { useOpenKey } from '../shared/useRootNavigation';
+import { useOpenKey } from '../common/useOpenKey';
 import { ActivityListItem } from './ActivityListItem';
 import { ActivityOverview } from './ActivityOverview';
 

@@ -10,7 +10,7 @@ import { spacing } from '../../design/tokens';
 import type { KeySummary } from '../../domain/keySummary';
 import type { ActivityRule } from '../../domain/trafficDetection';
 import { useFormatter } from '../../hooks/useFormatter';
-import { ActivityLabel } from '../shared/ActivityLabel';
+import { ActivityLabel } from '../common/ActivityLabel';
 
 interface Props extends GroupPosition, Pick<KeySummary, 'accessKey' | 'idleSinceMs'> {
   /** The first row of a section also renders its heading. */

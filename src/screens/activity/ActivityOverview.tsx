@@ -15,8 +15,8 @@ import { useIsServerAvailable, useKeyCount, useServerState } from '../../hooks/u
 import { useFormatter } from '../../hooks/useFormatter';
 import { useCurrentActivity } from '../../hooks/useKeySummaries';
 import { useActivityRule } from '../../hooks/useServerMonitoring';
-import { ConnectionBanner } from '../shared/ConnectionBanner';
-import { UpdatedLabel } from '../shared/UpdatedLabel';
+import { ConnectionBanner } from '../common/ConnectionBanner';
+import { UpdatedLabel } from '../common/UpdatedLabel';
 
 const RING_SIZES = { regular: 104, compact: 80 };
 

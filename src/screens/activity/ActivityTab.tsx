@@ -4,9 +4,9 @@ import { ActivityIcon } from '../../design/icons';
 import { useKeyCount } from '../../hooks/useAppState';
 import { useKeyPolling } from '../../hooks/useServerMonitoring';
 import { ServerHeader } from '../serverDetail/ServerHeader';
-import { ConnectionBanner } from '../shared/ConnectionBanner';
-import { KeysPlaceholder } from '../shared/KeysPlaceholder';
-import { TabScrollView } from '../shared/TabScrollView';
+import { ConnectionBanner } from '../common/ConnectionBanner';
+import { KeysPlaceholder } from '../common/KeysPlaceholder';
+import { TabScrollView } from '../common/TabScrollView';
 import { ActivityList } from './ActivityList';
 
 export function ActivityTab({ serverId }: { serverId: string }) {

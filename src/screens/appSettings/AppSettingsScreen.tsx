@@ -13,7 +13,7 @@ import { SECOND_MS } from '../../domain/time';
 import { useAppState } from '../../hooks/useAppState';
 import { useChangeSettings } from '../../hooks/useChangeSettings';
 import { useFormatter } from '../../hooks/useFormatter';
-import { BackButton } from '../shared/BackButton';
+import { BackButton } from '../common/BackButton';
 import { AboutCard } from './AboutCard';
 import { LanguageList } from './LanguageList';
 

@@ -11,9 +11,9 @@ import { parseOptionalName } from '../../domain/names';
 import { useAppStore, useIsServerAvailable } from '../../hooks/useAppState';
 import { useOverlay } from '../../hooks/useOverlay';
 import { renameKey } from '../../stores/keyActions';
-import { ActivityLabel } from '../shared/ActivityLabel';
-import { BackButton } from '../shared/BackButton';
-import { RenameForm } from '../shared/RenameForm';
+import { ActivityLabel } from '../common/ActivityLabel';
+import { BackButton } from '../common/BackButton';
+import { RenameForm } from '../common/RenameForm';
 
 export function KeyHeader({ serverId, summary }: { serverId: string; summary: KeySummary }) {
   const { t } = useTranslation();

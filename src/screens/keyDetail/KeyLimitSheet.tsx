@@ -9,7 +9,7 @@ import { useAppStore, useServerState } from '../../hooks/useAppState';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Write } from '../../hooks/useWrite';
 import { setKeyLimit } from '../../stores/keyActions';
-import { LimitForm } from '../shared/LimitForm';
+import { LimitForm } from '../common/LimitForm';
 import { useBelowUsageWarning } from './useBelowUsageWarning';
 
 interface Props extends OverlayProps {

@@ -19,7 +19,7 @@ import type { KeySummary } from '../../domain/keySummary';
 import { getUsedPercent, type LimitState } from '../../domain/limits';
 import { useServerState } from '../../hooks/useAppState';
 import { useFormatter } from '../../hooks/useFormatter';
-import { LIMIT_STATE_COLORS } from '../shared/limitColors';
+import { LIMIT_STATE_COLORS } from '../common/limitColors';
 
 const RING_SIZES = { regular: 108, compact: 88 };
 /** A larger percentage does not fit in the ring. */

@@ -5,7 +5,7 @@ import type { Result } from '../../domain/result';
 import { useAppStore } from '../../hooks/useAppState';
 import { deleteKey } from '../../stores/keyActions';
 import { showNotice } from '../../stores/notice';
-import { useRootNavigation } from '../shared/useRootNavigation';
+import { useRootNavigation } from '../common/useRootNavigation';
 
 /**
  * Closes Key detail once its key is missing, with a notice that depends on who deleted it. Returns

@@ -10,8 +10,8 @@ import { parseLimitInput, type LimitInput } from '../../domain/limitInput';
 import { parseOptionalName } from '../../domain/names';
 import { createSuccess } from '../../domain/result';
 import { useAppState } from '../../hooks/useAppState';
-import { NameField } from '../shared/NameField';
-import { SheetSubmit } from '../shared/SheetSubmit';
+import { NameField } from '../common/NameField';
+import { SheetSubmit } from '../common/SheetSubmit';
 import { NewKeyLimitField } from './NewKeyLimitField';
 import { useKeyCreation } from './useKeyCreation';
 

@@ -54,7 +54,7 @@ export function KeyFilterChips({ serverId, summaries, filter, onChange }: Props)
         {KEY_FILTERS.map(option => (
           <Chip
             key={option}
-            background="surface"
+            variant="screen"
             label={getChipLabel(option)}
             isSelected={option === filter}
             onPress={() => selectFilter(option)}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import type { LimitState } from '../../domain/limits';
 import { useFormatter } from '../../hooks/useFormatter';
-import { LIMIT_STATE_COLORS } from '../shared/limitColors';
+import { LIMIT_STATE_COLORS } from '../common/limitColors';
 
 interface Props {
   limitState: LimitState;

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { useIsServerAvailable, useServerState } from '../../hooks/useAppState';
-import { ConnectionBanner } from '../shared/ConnectionBanner';
-import { UsageErrorBanner } from '../shared/UsageErrorBanner';
-import { useRetryAction } from '../shared/useConnectionProblem';
+import { ConnectionBanner } from '../common/ConnectionBanner';
+import { UsageErrorBanner } from '../common/UsageErrorBanner';
+import { useRetryAction } from '../common/useRetryAction';
 
 /** Shows the most general reason why the list may be outdated. */
 export function KeyListBanners({ serverId }: { serverId: string }) {

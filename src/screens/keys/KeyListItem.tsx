@@ -12,8 +12,8 @@ import { colors, sizes, spacing } from '../../design/tokens';
 import type { KeySummary } from '../../domain/keySummary';
 import { getUsedPercent } from '../../domain/limits';
 import { useFormatter } from '../../hooks/useFormatter';
-import { ActivityLabel } from '../shared/ActivityLabel';
-import { LIMIT_STATE_COLORS } from '../shared/limitColors';
+import { ActivityLabel } from '../common/ActivityLabel';
+import { LIMIT_STATE_COLORS } from '../common/limitColors';
 import { KeyLimitBadge } from './KeyLimitBadge';
 import { KeyUsageText } from './KeyUsageText';
 

@@ -7,7 +7,7 @@ import { spacing } from '../../design/tokens';
 import { getUnitBytes, type LimitError, type LimitInput } from '../../domain/limitInput';
 import { useAppState, useDefaultLimitBytes } from '../../hooks/useAppState';
 import { useFormatter } from '../../hooks/useFormatter';
-import { LimitField } from '../shared/LimitField';
+import { LimitField } from '../common/LimitField';
 
 const PRESET_GIGABYTES = [10, 100];
 

@@ -5,7 +5,7 @@ import type { KeyDraft } from '../../domain/accessKey';
 import { useAppStore, useIsServerAvailable } from '../../hooks/useAppState';
 import { createKey, retryCreateKey, type CreateKeyOutcome } from '../../stores/keyCreation';
 import { showNotice } from '../../stores/notice';
-import { useRootNavigation } from '../shared/useRootNavigation';
+import { useRootNavigation } from '../common/useRootNavigation';
 
 /** Submits the Add key form, and leads to the screen or the message that its outcome calls for. */
 export function useKeyCreation(serverId: string, closeSheet: () => void) {

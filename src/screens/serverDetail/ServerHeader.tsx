@@ -8,8 +8,8 @@ import { Touchable } from '../../components/Touchable';
 import { ChevronDownIcon } from '../../design/icons';
 import { colors, sizes, spacing } from '../../design/tokens';
 import { useOverlay } from '../../hooks/useOverlay';
-import { BackButton } from '../shared/BackButton';
-import { useServerSummary } from '../shared/useServerSummary';
+import { BackButton } from '../common/BackButton';
+import { useServerSummary } from '../common/useServerSummary';
 import { ServerSwitcher } from './ServerSwitcher';
 
 export function ServerHeader({ serverId, trailing }: { serverId: string; trailing?: ReactNode }) {

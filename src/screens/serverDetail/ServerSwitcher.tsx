@@ -11,8 +11,8 @@ import { CheckIcon, PlusIcon } from '../../design/icons';
 import { colors, radii, shadows, sizes, spacing } from '../../design/tokens';
 import { useAppStore, useServerIds } from '../../hooks/useAppState';
 import { updateSettings } from '../../stores/settings';
-import { useRootNavigation } from '../shared/useRootNavigation';
-import { useServerSummary } from '../shared/useServerSummary';
+import { useRootNavigation } from '../common/useRootNavigation';
+import { useServerSummary } from '../common/useServerSummary';
 
 function SwitcherItem({ serverId, onPress }: { serverId: string; onPress: () => void }) {
   const { name, host, keyCountLabel, statusColor, statusLabel, isCurrent } =

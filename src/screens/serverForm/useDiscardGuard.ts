@@ -1,7 +1,7 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useRootNavigation } from '../shared/useRootNavigation';
+import { useRootNavigation } from '../common/useRootNavigation';
 
 /** Holds back any navigation away from an edited form until the user confirms it. */
 export function useDiscardGuard(isEdited: boolean) {

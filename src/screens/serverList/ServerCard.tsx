@@ -13,7 +13,7 @@ import { MINUTE_MS } from '../../domain/time';
 import { useServerState } from '../../hooks/useAppState';
 import { useTimeAgo } from '../../hooks/useClock';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useServerSummary } from '../shared/useServerSummary';
+import { useServerSummary } from '../common/useServerSummary';
 
 function LastReachedText({ reachedAtMs }: { reachedAtMs: number }) {
   const { t } = useTranslation();

@@ -9,8 +9,8 @@ import { colors, MAX_FIXED_FONT_SCALE, radii, sizes, spacing } from '../../desig
 import { useAppStore } from '../../hooks/useAppState';
 import { useOverlay } from '../../hooks/useOverlay';
 import { updateSettings } from '../../stores/settings';
-import { RemoveServerDialog } from '../shared/RemoveServerDialog';
-import { useRootNavigation } from '../shared/useRootNavigation';
+import { RemoveServerDialog } from '../common/RemoveServerDialog';
+import { useRootNavigation } from '../common/useRootNavigation';
 import { ServerCard } from './ServerCard';
 
 const ACTION_WIDTH = 96;

@@ -7,8 +7,8 @@ import { serializeConfiguration } from '../../domain/configuration';
 import { useAppStore, useServerName, useServerState } from '../../hooks/useAppState';
 import { useOverlay } from '../../hooks/useOverlay';
 import { copyWithNotice } from '../../stores/notice';
-import { RemoveServerDialog } from '../shared/RemoveServerDialog';
-import { useRootNavigation } from '../shared/useRootNavigation';
+import { RemoveServerDialog } from '../common/RemoveServerDialog';
+import { useRootNavigation } from '../common/useRootNavigation';
 
 /** Actions on the stored configuration, which stay enabled while the server is unavailable. */
 export function ConfigurationRows({ serverId }: { serverId: string }) {

@@ -4,8 +4,8 @@ import type { OverlayProps } from '../../components/Overlay';
 import { useAppStore, useDefaultLimitBytes, useServerState } from '../../hooks/useAppState';
 import type { Write } from '../../hooks/useWrite';
 import { setDefaultLimit } from '../../stores/serverActions';
-import { LimitForm } from '../shared/LimitForm';
-import { useBlockedKeysWarning } from '../shared/useBlockedKeysWarning';
+import { LimitForm } from '../common/LimitForm';
+import { useBlockedKeysWarning } from '../common/useBlockedKeysWarning';
 
 export function DefaultLimitSheet({
   serverId,

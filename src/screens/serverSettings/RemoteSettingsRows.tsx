@@ -16,7 +16,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useWrite } from '../../hooks/useWrite';
 import { renameServer, setMetricsEnabled } from '../../stores/serverActions';
-import { RenameForm } from '../shared/RenameForm';
+import { RenameForm } from '../common/RenameForm';
 import { DefaultLimitSheet } from './DefaultLimitSheet';
 
 /** The settings that are stored on the server itself. */

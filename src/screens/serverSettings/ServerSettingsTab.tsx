@@ -1,6 +1,6 @@
 import { ServerHeader } from '../serverDetail/ServerHeader';
-import { ConnectionBanner } from '../shared/ConnectionBanner';
-import { TabScrollView } from '../shared/TabScrollView';
+import { ConnectionBanner } from '../common/ConnectionBanner';
+import { TabScrollView } from '../common/TabScrollView';
 import { ConfigurationRows } from './ConfigurationRows';
 import { RemoteSettingsRows } from './RemoteSettingsRows';
 import { ServerFacts } from './ServerFacts';

@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { EmptyState } from '../../components/EmptyState';
-import { Screen, ScreenFooter } from '../../components/Screen';
-import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { TextButton } from '../../components/TextButton';
 import { usePendingTask } from '../../components/usePendingTask';
 import { LockIcon, RefreshCwIcon } from '../../design/icons';
 import { useOverlay } from '../../hooks/useOverlay';
+import { FailureScreen } from './FailureScreen';
 
 interface Props {
   onRetry: () => Promise<void>;
@@ -25,24 +23,19 @@ export function StorageUnavailableScreen({ onRetry, onReset }: Props) {
   }
 
   return (
-    <Screen>
-      <ScreenScrollView bottomInset={0}>
-        <EmptyState
-          icon={LockIcon}
-          color="warning"
-          title={t('storageError.title')}
-          body={t('storageError.body')}
-        />
-      </ScreenScrollView>
-      <ScreenFooter>
-        <Button
-          icon={RefreshCwIcon}
-          label={t('common.retry')}
-          isPending={isPending}
-          onPress={() => runTask(onRetry)}
-        />
-        <TextButton color="danger" label={t('storageError.reset')} onPress={resetDialog.show} />
-      </ScreenFooter>
+    <FailureScreen
+      icon={LockIcon}
+      color="warning"
+      title={t('storageError.title')}
+      body={t('storageError.body')}
+    >
+      <Button
+        icon={RefreshCwIcon}
+        label={t('common.retry')}
+        isPending={isPending}
+        onPress={() => runTask(onRetry)}
+      />
+      <TextButton color="danger" label={t('storageError.reset')} onPress={resetDialog.show} />
       <ConfirmDialog
         {...resetDialog.props}
         title={t('storageError.resetTitle')}
@@ -50,6 +43,6 @@ export function StorageUnavailableScreen({ onRetry, onReset }: Props) {
         confirmLabel={t('storageError.resetConfirm')}
         onConfirm={resetStorage}
       />
-    </Screen>
+    </FailureScreen>
   );
 }

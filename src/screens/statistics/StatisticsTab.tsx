@@ -1,6 +1,6 @@
 import { useKeyCount, useServerState } from '../../hooks/useAppState';
 import { ServerHeader } from '../serverDetail/ServerHeader';
-import { KeysPlaceholder } from '../shared/KeysPlaceholder';
+import { KeysPlaceholder } from '../common/KeysPlaceholder';
 import { UsageByKeyList } from './UsageByKeyList';
 import { WindowedStatistics } from './WindowedStatistics';
 

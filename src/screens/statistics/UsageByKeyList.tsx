@@ -13,8 +13,8 @@ import { getUsageBreakdown, type UsageShare } from '../../domain/usage';
 import { useAppStore, useServerState } from '../../hooks/useAppState';
 import { useFormatter } from '../../hooks/useFormatter';
 import { refreshServer } from '../../stores/refresh';
-import { ConnectionBanner } from '../shared/ConnectionBanner';
-import { UsageErrorBanner } from '../shared/UsageErrorBanner';
+import { ConnectionBanner } from '../common/ConnectionBanner';
+import { UsageErrorBanner } from '../common/UsageErrorBanner';
 import { MetricCard, MetricCardRow } from './MetricCard';
 import { TrafficShareRow } from './TrafficShareRow';
 

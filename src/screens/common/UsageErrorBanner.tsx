@@ -6,7 +6,7 @@ import { useIsServerAvailable, useServerState } from '../../hooks/useAppState';
 import { useNowMs } from '../../hooks/useClock';
 import { useFormatter } from '../../hooks/useFormatter';
 import { describeError } from '../../i18n/errorMessages';
-import { useRetryAction } from './useConnectionProblem';
+import { useRetryAction } from './useRetryAction';
 
 /** Explains usage that is unknown or outdated although the server is available. */
 export function UsageErrorBanner({ serverId }: { serverId: string }) {

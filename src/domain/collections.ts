@@ -6,3 +6,7 @@ export function filterMapKeys<Key, Value>(
   const entries = Array.from(map).filter(([key]) => predicate(key));
   return entries.length === map.size ? map : new Map(entries);
 }
+
+export function sumValues(values: Iterable<number>): number {
+  return Array.from(values).reduce((sum, value) => sum + value, 0);
+}

@@ -1,28 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import type { BannerProps } from '../../components/Banner';
-import { usePendingTask } from '../../components/usePendingTask';
 import { CloudOffIcon, ShieldAlertIcon, WifiOffIcon } from '../../design/icons';
-import { useAppState, useAppStore, useServerState } from '../../hooks/useAppState';
+import { useAppState, useServerState } from '../../hooks/useAppState';
 import { describeError } from '../../i18n/errorMessages';
-import { refreshServer } from '../../stores/refresh';
+import { useRetryAction } from './useRetryAction';
 import { useRootNavigation } from './useRootNavigation';
 
 interface ConnectionProblem extends BannerProps {
   body: string;
   /** True when only the management port may be affected. */
   mayKeysWork?: boolean;
-}
-
-/** A Retry button that reloads the server. */
-export function useRetryAction(serverId: string) {
-  const { t } = useTranslation();
-  const store = useAppStore();
-  const { isPending, runTask } = usePendingTask();
-  return {
-    label: t('common.retry'),
-    isPending,
-    onPress: () => runTask(() => refreshServer(store, serverId)),
-  };
 }
 
 /** Describes why a server is unavailable and what resolves it, or returns null. */

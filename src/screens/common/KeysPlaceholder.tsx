@@ -9,7 +9,8 @@ import { sizes, spacing } from '../../design/tokens';
 import { useServerState } from '../../hooks/useAppState';
 import { describeError } from '../../i18n/errorMessages';
 import { TabScrollView } from './TabScrollView';
-import { useConnectionProblem, useRetryAction } from './useConnectionProblem';
+import { useConnectionProblem } from './useConnectionProblem';
+import { useRetryAction } from './useRetryAction';
 
 const NAME_WIDTHS = ['56%', '42%', '64%', '34%', '48%'] as const;
 
