@@ -19,7 +19,11 @@ export function Dialog({ isVisible, onDismiss, icon, color, title, children }: P
     <Overlay isVisible={isVisible} onDismiss={onDismiss}>
       <SafeAreaView pointerEvents="box-none" style={styles.container}>
         <View role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <ScrollView
+            style={styles.scrollView}
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
             <IconTile icon={icon} color={color} size="avatar" />
             <AppText role="heading" variant="title">
               {title}
@@ -48,5 +52,6 @@ const styles = StyleSheet.create({
     borderWidth: sizes.border,
     borderColor: colors.border,
   },
+  scrollView: { flexGrow: 0 },
   content: { gap: spacing.md, padding: spacing.xxl },
 });

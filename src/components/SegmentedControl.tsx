@@ -47,9 +47,9 @@ const styles = StyleSheet.create({
     borderWidth: sizes.border,
     borderColor: colors.border,
   },
-  target: { flex: 1, minHeight: sizes.touchTarget, padding: spacing.xxs },
+  target: { flex: 1, flexDirection: 'row', minHeight: sizes.touchTarget, padding: spacing.xxs },
   segment: {
-    flexGrow: 1,
+    flex: 1,
     justifyContent: 'center',
     padding: spacing.xxs,
     borderRadius: radii.small,

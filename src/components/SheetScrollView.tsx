@@ -18,6 +18,6 @@ export function SheetScrollView({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   // It extends to the edges of the sheet, so that it does not clip the focus ring of a field.
-  scrollView: { marginHorizontal: -spacing.xl },
+  scrollView: { flexGrow: 0, marginHorizontal: -spacing.xl },
   content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingVertical: spacing.xs },
 });

@@ -25,6 +25,9 @@ function findSmallTouchTargets(page) {
     );
 }
 
+// Text that is fading in or out would fail the contrast check.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
 for (const [name, steps] of Object.entries(SCENES)) {
   test(`${name} is accessible`, async ({ app, page }) => {
     await showScene(app, steps);

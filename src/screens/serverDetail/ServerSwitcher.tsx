@@ -73,7 +73,11 @@ export function ServerSwitcher({ isVisible, onDismiss }: OverlayProps) {
           aria-label={t('serverDetail.switchServer')}
           style={styles.menu}
         >
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.items}>
+          <ScrollView
+            style={styles.scrollView}
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.items}
+          >
             {serverIds.map(serverId => (
               <Fragment key={serverId}>
                 <SwitcherItem serverId={serverId} onPress={() => switchServer(serverId)} />
@@ -116,6 +120,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     boxShadow: shadows.floating,
   },
+  scrollView: { flexGrow: 0 },
   items: { paddingHorizontal: spacing.lg },
   item: {
     minHeight: sizes.row,
