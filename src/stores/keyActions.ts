@@ -5,7 +5,7 @@ import type { AppStore } from './appStore';
 import { getEntry, updateEntry, updateServer } from './entries';
 import { retainKeyData, retainPauseRecords } from './keyCleanup';
 import { refreshKeys } from './refresh';
-import { CANCELLED, sendWrite } from './requests';
+import { CANCELLED, sendWrite, waitForPendingKeyList } from './requests';
 
 export function findKey(store: AppStore, serverId: string, keyId: string): AccessKey | undefined {
   return getEntry(store, serverId)?.keys?.find(key => key.id === keyId);
@@ -67,6 +67,7 @@ export async function deleteKey(store: AppStore, serverId: string, keyId: string
 
 /** Blocks a key. Its limit is stored first, because the server forgets it with the write. */
 export async function pauseKey(store: AppStore, serverId: string, keyId: string): Promise<Result> {
+  await waitForPendingKeyList(store, serverId);
   const key = findKey(store, serverId, keyId);
   if (key === undefined) {
     return createFailure({ kind: 'keyNotFound' });

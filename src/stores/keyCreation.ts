@@ -9,7 +9,7 @@ import type { AppStore } from './appStore';
 import { getEntry, updateEntry } from './entries';
 import { renameKey, setKeyLimit } from './keyActions';
 import { refreshKeys } from './refresh';
-import { sendWrite } from './requests';
+import { sendWrite, waitForPendingKeyList } from './requests';
 
 export type CreateKeyOutcome =
   /** With a `followUpError`, the key exists but lacks the requested name or limit. */
@@ -71,6 +71,7 @@ export async function createKey(
   serverId: string,
   draft: KeyDraft,
 ): Promise<CreateKeyOutcome> {
+  await waitForPendingKeyList(store, serverId);
   const knownKeyIds = new Set(getEntry(store, serverId)?.keys?.map(key => key.id));
   const result = await sendWrite(store, serverId, api => api.createKey(draft));
   if (result.ok) {

@@ -1,4 +1,5 @@
 import {
+  addFakeKey,
   createFakeServer,
   createLoadedStore,
   createSecondServer,
@@ -127,4 +128,31 @@ it('requests the first key list again when a write discards it', async () => {
   await runDuring(refreshKeyList, () => setMetricsEnabled(store, serverId, true));
 
   expect(getKeyNames()).toEqual(['Phone']);
+});
+
+describe('a write that starts while the key list is loading', () => {
+  async function runAfterRefreshStarts(write) {
+    server.addFaultOnce(FAULTS.delay);
+    const [, result] = await Promise.all([refreshKeyList(), write(), jest.runAllTimersAsync()]);
+    return result;
+  }
+
+  it('stores the current limit for a pause', async () => {
+    server.getKey('Phone').limitBytes = 7 * GB;
+
+    await runAfterRefreshStarts(() => pauseKey(store, serverId, '0'));
+
+    expect(readEntry().server.limitBytesBeforePause.get('0')).toBe(7 * GB);
+  });
+
+  it('does not take an uncached key as the result of a failed create', async () => {
+    addFakeKey(server.state);
+    server.addFault({ ...FAULTS.unreachable, pattern: /^POST/ });
+
+    const outcome = await runAfterRefreshStarts(() =>
+      createKey(store, serverId, { name: 'Tablet', limitBytes: null }),
+    );
+
+    expect(outcome.kind).toBe('failed');
+  });
 });

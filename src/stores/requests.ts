@@ -122,3 +122,8 @@ export function shareRead(
   pendingReads.set(name, pendingRead);
   return pendingRead;
 }
+
+/** A write that depends on the cached keys calls this first, because the cache can be days old. */
+export async function waitForPendingKeyList(store: AppStore, serverId: string): Promise<void> {
+  await store.connectionByServerId.get(serverId)?.pendingReads.get('keys');
+}
