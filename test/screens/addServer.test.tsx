@@ -120,3 +120,14 @@ it('leaves an edited form only after a confirmation', async () => {
 
   expect(getHeading('No servers yet')).toBeOnTheScreen();
 });
+
+it('offers no Discard while the server is being added', async () => {
+  server.addFault(FAULTS.delay);
+  await renderFreshInstall(server);
+  await addServer(server.state);
+
+  await pressButton('Back');
+
+  expect(screen.queryByRole('button', { name: 'Discard' })).toBeNull();
+  expect(getButton('Add server')).toBeBusy();
+});

@@ -38,7 +38,7 @@ export function ServerForm({ title, intro, initialDisplayName, saveServer, onSav
   const bottomInset = useBottomInset();
   const write = useWrite();
   const input = useConfigurationInput(write.clearError);
-  const discardGuard = useDiscardGuard(input.text !== '');
+  const discardGuard = useDiscardGuard(input.text !== '', write.isPending);
   const [nameText, setNameText] = useState(initialDisplayName);
   const displayName = parseOptionalName(nameText);
 

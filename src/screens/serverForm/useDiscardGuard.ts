@@ -3,16 +3,19 @@ import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useRootNavigation } from '../common/useRootNavigation';
 
-/** Holds back any navigation away from an edited form until the user confirms it. */
-export function useDiscardGuard(isEdited: boolean) {
+/**
+ * Blocks navigation away from an edited form until the user confirms it. While `isPending`, the form
+ * cannot be discarded, because its request would still save the server.
+ */
+export function useDiscardGuard(isEdited: boolean, isPending: boolean) {
   const navigation = useRootNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const canLeaveRef = useRef(false);
 
-  usePreventRemove(isEdited, ({ data }) => {
+  usePreventRemove(isEdited || isPending, ({ data }) => {
     if (canLeaveRef.current) {
       navigation.dispatch(data.action);
-    } else {
+    } else if (!isPending) {
       Keyboard.dismiss();
       setBlockedAction(data.action);
     }
