@@ -32,6 +32,7 @@ function FakeServerControls({ platform, servers, setFault }: PreviewEnvironment)
             aria-label={`Copy ${state.name}`}
             onClick={() => {
               platform.writeClipboard(serializeConfiguration(state));
+              // The frame is not focused, so the browser denies its own clipboard write.
               navigator.clipboard.writeText(serializeConfiguration(state)).catch(console.info);
               setCopiedApiUrl(state.apiUrl);
             }}

@@ -4,7 +4,7 @@
  */
 import type { StatisticsWindow } from './metrics';
 import { getWindowDurationMs } from './statistics';
-import { isRecent, SECOND_MS } from './time';
+import { SECOND_MS } from './time';
 
 export const BITS_PER_BYTE = 8;
 
@@ -41,13 +41,9 @@ export function getNestedWindowSec(
   return (bucketCount * getBucketDurationMs(window)) / SECOND_MS + offsetSec;
 }
 
-/** True when a total from `loadedAtMs` is recent enough to be combined with new requests. */
-export function canExtendLoad(
-  window: StatisticsWindow,
-  loadedAtMs: number,
-  nowMs: number,
-): boolean {
-  return isRecent(loadedAtMs, getBucketDurationMs(window) * MAX_SKEW_RATIO, nowMs);
+/** Returns the age up to which a window's total can be combined with newly requested buckets. */
+export function getMaxSkewMs(window: StatisticsWindow): number {
+  return getBucketDurationMs(window) * MAX_SKEW_RATIO;
 }
 
 /** Converts the totals of the nested windows, shortest first, to points in chronological order. */

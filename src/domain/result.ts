@@ -28,6 +28,8 @@ export function createFailure<const Failure>(error: Failure): Result<never, Fail
   return { ok: false, error };
 }
 
+export const CANCELLED = createFailure({ kind: 'cancelled' });
+
 export function mapResult<Input, Output>(
   result: Result<Input>,
   convert: (value: Input) => Output,

@@ -1,5 +1,5 @@
 import { createActivitySnapshot, mergeLastActiveTimes } from '../domain/activity';
-import { mapResult, type Result } from '../domain/result';
+import { CANCELLED, mapResult, type Result } from '../domain/result';
 import {
   detectRecentTraffic,
   detectUsageGrowth,
@@ -13,7 +13,7 @@ import type { ServerConnection } from './connection';
 import { getEntry, isServerAvailable, updateEntry } from './entries';
 import { requestRecentMetrics } from './extendedMetrics';
 import { refreshServer, refreshUsage } from './refresh';
-import { CANCELLED, getInlineError, shareRead } from './requests';
+import { getInlineError, shareRead } from './requests';
 
 function getActivityRule(store: AppStore, serverId: string): ActivityRule {
   const entry = getEntry(store, serverId);

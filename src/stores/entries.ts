@@ -1,4 +1,4 @@
-import { createFailure, type Result } from '../domain/result';
+import { CANCELLED, type Result } from '../domain/result';
 import { isFailedStatus, type Server } from '../domain/server';
 import { saveCacheChanges } from '../storage/cacheStorage';
 import { saveServer } from '../storage/serverStorage';
@@ -44,7 +44,7 @@ export function updateServer(
 ): Result {
   const entry = getEntry(store, serverId);
   if (entry === undefined) {
-    return createFailure({ kind: 'cancelled' });
+    return CANCELLED;
   }
   const server = { ...entry.server, ...getChanges(entry.server) };
   setEntry(store, { ...entry, server });

@@ -1,10 +1,10 @@
 import type { ExtendedMetrics } from '../domain/metrics';
-import type { Result } from '../domain/result';
+import { CANCELLED, type Result } from '../domain/result';
 import { getRecentWindowSec } from '../domain/trafficDetection';
 import type { ManagementApi } from '../services/managementApi';
 import type { AppStore } from './appStore';
 import { getEntry, updateEntry } from './entries';
-import { CANCELLED, sendRequest } from './requests';
+import { sendRequest } from './requests';
 
 async function requestExtendedMetrics(
   store: AppStore,

@@ -1,11 +1,11 @@
 import { isKeyPaused, PAUSED_LIMIT_BYTES, type AccessKey } from '../domain/accessKey';
-import { createFailure, createSuccess, mapResult, type Result } from '../domain/result';
+import { CANCELLED, createFailure, createSuccess, mapResult, type Result } from '../domain/result';
 import type { ManagementApi } from '../services/managementApi';
 import type { AppStore } from './appStore';
 import { getEntry, updateEntry, updateServer } from './entries';
 import { retainKeyData, retainPauseRecords } from './keyCleanup';
 import { refreshKeys } from './refresh';
-import { CANCELLED, sendWrite, waitForPendingKeyList } from './requests';
+import { sendWrite, waitForPendingKeyList } from './requests';
 
 export function findKey(store: AppStore, serverId: string, keyId: string): AccessKey | undefined {
   return getEntry(store, serverId)?.keys?.find(key => key.id === keyId);

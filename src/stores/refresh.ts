@@ -1,13 +1,13 @@
 import { shallow } from 'zustand/shallow';
 import { isKeyPaused, reconcileKeys, type AccessKey } from '../domain/accessKey';
-import { mapResult, type Result } from '../domain/result';
+import { CANCELLED, mapResult, type Result } from '../domain/result';
 import type { ServerInfo } from '../domain/server';
 import { isRecent, MINUTE_MS } from '../domain/time';
 import { resolveUsage, type UsageSample } from '../domain/usage';
 import type { AppStore } from './appStore';
 import { getEntry, isServerAvailable, updateEntry, updateServer } from './entries';
 import { retainKeyData, retainPauseRecords } from './keyCleanup';
-import { CANCELLED, getInlineError, sendRequest, sendStateRead, shareRead } from './requests';
+import { getInlineError, sendRequest, sendStateRead, shareRead } from './requests';
 import type { ServerEntry } from './state';
 
 /** A newly listed key that is absent from an older sample has unknown usage, not 0 B. */

@@ -1,4 +1,5 @@
 import {
+  CANCELLED,
   createFailure,
   isConnectionError,
   type OperationError,
@@ -11,8 +12,6 @@ import { isServerAvailable, updateEntry } from './entries';
 import type { ServerEntry } from './state';
 
 type ApiCall<Value> = (api: ManagementApi) => Promise<Result<Value>>;
-
-export const CANCELLED = createFailure({ kind: 'cancelled' });
 
 /** Returns the error to show beside the data, unless the connection banner already explains it. */
 export function getInlineError(
@@ -37,7 +36,7 @@ function getStatusChanges(result: Result<unknown>): Partial<ServerEntry> | null 
   return { status, connectionError: result.error };
 }
 
-/** Every request to a saved server passes through here, and nothing else sets the server status. */
+/** Every request to a saved server passes through here, which updates the server status. */
 export async function sendRequest<Value>(
   store: AppStore,
   serverId: string,

@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 import { filterMapKeys } from '../domain/collections';
-import { createFailure, mapResult, type Result } from '../domain/result';
+import { CANCELLED, createFailure, mapResult, type Result } from '../domain/result';
 import type { Server, ServerConfiguration, ServerInfo } from '../domain/server';
 import { createManagementApi } from '../services/managementApi';
 import { deleteCache, loadCache } from '../storage/cacheStorage';
@@ -8,7 +8,6 @@ import { deleteStoredServer, saveServer } from '../storage/serverStorage';
 import type { AppStore } from './appStore';
 import { createServerConnection } from './connection';
 import { getEntry, setEntry, updateEntry } from './entries';
-import { CANCELLED } from './requests';
 import { updateSettings } from './settings';
 import { createServerEntry } from './state';
 
@@ -34,7 +33,7 @@ async function verifyConfiguration(
     return createFailure({ kind: 'offline' });
   }
   const result = await createManagementApi(store.platform.request, configuration).getServerInfo();
-  // The form can be reopened and submitted again while this request is in flight.
+  // A concurrent call can save the same apiUrl while this request is in flight.
   return isDuplicate() ? createFailure({ kind: 'alreadyAdded' }) : result;
 }
 

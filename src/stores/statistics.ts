@@ -1,7 +1,7 @@
 import {
   BUCKET_COUNTS,
-  canExtendLoad,
   createBandwidthSeries,
+  getMaxSkewMs,
   getNestedWindowSec,
   type BandwidthPoint,
 } from '../domain/bandwidthSeries';
@@ -72,16 +72,24 @@ export async function loadTotals(
   return result;
 }
 
+/** Returns the loaded totals, or loads them when they are missing or older than `maxAgeMs`. */
+async function ensureRecentTotals(
+  store: AppStore,
+  request: StatisticsRequest,
+  maxAgeMs: number,
+): Promise<Result<WindowTotals>> {
+  const totals = getStatistics(store, request).totals.value;
+  return totals !== null && isRecent(totals.fetchedAtMs, maxAgeMs, Date.now())
+    ? createSuccess(totals)
+    : loadTotals(store, request);
+}
+
 async function requestSeries(
   store: AppStore,
   request: StatisticsRequest,
 ): Promise<Result<BandwidthPoint[]>> {
   const { serverId, window, signal } = request;
-  const loadedTotals = getStatistics(store, request).totals.value;
-  const totals =
-    loadedTotals !== null && canExtendLoad(window, loadedTotals.fetchedAtMs, Date.now())
-      ? createSuccess(loadedTotals)
-      : await loadTotals(store, request);
+  const totals = await ensureRecentTotals(store, request, getMaxSkewMs(window));
   if (!totals.ok) {
     return totals;
   }
@@ -123,11 +131,7 @@ export async function loadInexpensiveWindow(
   if (request.signal.aborted || !keys || !isWindowInexpensive(request.window, keys.length)) {
     return;
   }
-  const loadedTotals = getStatistics(store, request).totals.value;
-  const totals =
-    loadedTotals !== null && isRecent(loadedTotals.fetchedAtMs, maxAgeMs, Date.now())
-      ? createSuccess(loadedTotals)
-      : await loadTotals(store, request);
+  const totals = await ensureRecentTotals(store, request, maxAgeMs);
   const hasTraffic = totals.ok && totals.value.bytesTransferred > 0;
   if (hasTraffic && getStatistics(store, request).series.value === null) {
     await loadSeries(store, request);
